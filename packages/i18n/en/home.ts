@@ -1,0 +1,17 @@
+export const home = {
+  welcome: "Write down what you studied and for how long. Your week adds up here.",
+  addFirstSubject: "Add your first subject",
+  importBackup: "Import a backup",
+  thisWeek: "This week · {{range}}",
+  lastWeek: "Last week · {{range}}",
+  returnToThisWeek: "{{week}}. Go to this week",
+  currentSummary: "Today {{today}} · Last week {{previous}}",
+  pastSummary: "Week before {{previous}}",
+  currentStreak: "Current streak",
+  longestStreak: "Longest streak",
+  topSubjects: "Top subjects",
+  logAgain: "Log {{name}} again",
+  emptyWeek: "No study logged this week",
+  emptyWeekHint: "Time you log shows up here, by day and by subject.",
+  emptyPastWeekHint: "Tap a day above to add time to it.",
+} as const;
