@@ -1,0 +1,28 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { LoadingView } from "../components/common/LoadingView";
+import { useAppState } from "../store/storeContext";
+
+/** Routes that render before every log has loaded. */
+const STARTUP_ROUTES = ["tabs", "home"];
+
+type RouteLayoutProps = { route: { name: string }; children: ReactNode };
+
+function RouteLayout({ route, children }: RouteLayoutProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isReady = useAppState(
+    (state) => state.loadStatus === "complete" || STARTUP_ROUTES.includes(route.name),
+  );
+  // Native navigators remove covered routes from the focus order; the web navigators do not.
+  return (
+    <View className={`flex-1 bg-page ${isFocused ? "" : "web:invisible"}`}>
+      {isReady ? children : <LoadingView />}
+    </View>
+  );
+}
+
+export function renderRouteLayout({ route, children }: RouteLayoutProps): ReactElement {
+  return <RouteLayout route={route}>{children}</RouteLayout>;
+}

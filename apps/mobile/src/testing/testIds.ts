@@ -1,0 +1,68 @@
+import type { WeekStart } from "@minutebook/domain/date/dateRange";
+import type { StatsPeriod } from "@minutebook/domain/stats/statsPeriod";
+
+export const testIds = {
+  tab: {
+    home: "tab.home",
+    history: "tab.history",
+    subjects: "tab.subjects",
+    stats: "tab.stats",
+    settings: "tab.settings",
+  },
+  screen: { close: "screen.close", retry: "screen.retry" },
+  dialog: { cancel: "dialog.cancel", confirm: "dialog.confirm" },
+  chart: { bar: "chart.bar" },
+  home: {
+    total: "home.total",
+    summary: "home.summary",
+    streak: "home.streak",
+    longest: "home.longest",
+    week: "home.week",
+    previousWeek: "home.previousWeek",
+    nextWeek: "home.nextWeek",
+    topSubject: "home.topSubject",
+    logAgain: "home.logAgain",
+    log: "home.log",
+  },
+  entry: {
+    subject: "entry.subject",
+    minutes: "entry.minutes",
+    today: "entry.today",
+    yesterday: "entry.yesterday",
+    pickDate: "entry.pickDate",
+    note: "entry.note",
+    save: "entry.save",
+    delete: "entry.delete",
+  },
+  day: { total: "day.total", row: "day.row", add: "day.add" },
+  history: {
+    list: "history.list",
+    header: "history.header",
+    row: "history.row",
+    filter: "history.filter",
+    toggleSearch: "history.toggleSearch",
+    search: "history.search",
+  },
+  subjects: { add: "subjects.add", row: "subjects.row", handle: "subjects.handle" },
+  subject: {
+    name: "subject.name",
+    emoji: "subject.emoji",
+    archive: "subject.archive",
+    save: "subject.save",
+    delete: "subject.delete",
+  },
+  stats: {
+    getRangeId: (period: StatsPeriod): string => `stats.range.${period}`,
+    total: "stats.total",
+    summary: "stats.summary",
+    row: "stats.row",
+    week: "stats.week",
+  },
+  settings: {
+    getWeekStartId: (weekStart: WeekStart): string => `settings.weekStart.${weekStart}`,
+    export: "settings.export",
+    import: "settings.import",
+    deleteAll: "settings.deleteAll",
+  },
+  import: { summary: "import.summary", notice: "import.notice", confirm: "import.confirm" },
+} as const;
