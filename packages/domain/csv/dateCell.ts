@@ -71,11 +71,11 @@ export type DateOrderAnalysis = {
 
 /** Keeps the orders that parse every date in `cells` or, if none does, those that parse any. */
 export function analyzeDateOrder(cells: readonly string[]): DateOrderAnalysis {
-  const disagree = (cell: string, orders: readonly DateOrder[]): boolean =>
+  const hasConflictingDates = (cell: string, orders: readonly DateOrder[]): boolean =>
     new Set(orders.map((order) => parseDateCell(cell, order))).size > 1;
 
   const dependentCells = cells.filter(
-    (cell) => !isCalendarDate(cell) && disagree(cell, DATE_ORDERS),
+    (cell) => !isCalendarDate(cell) && hasConflictingDates(cell, DATE_ORDERS),
   );
   const fullMatches = DATE_ORDERS.filter((order) =>
     dependentCells.every((cell) => parseDateCell(cell, order)),
@@ -84,5 +84,8 @@ export function analyzeDateOrder(cells: readonly string[]): DateOrderAnalysis {
     dependentCells.some((cell) => parseDateCell(cell, order)),
   );
   const orders = fullMatches.length > 0 ? fullMatches : partialMatches;
-  return { orders, ambiguousCell: dependentCells.find((cell) => disagree(cell, orders)) };
+  return {
+    orders,
+    ambiguousCell: dependentCells.find((cell) => hasConflictingDates(cell, orders)),
+  };
 }

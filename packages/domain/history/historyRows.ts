@@ -1,5 +1,5 @@
 import type { CalendarDate } from "../date/calendarDate";
-import { type LogIndex, sumMinutes } from "../log/logIndex";
+import { type LogIndex, type StudyDay, sumMinutes } from "../log/logIndex";
 import type { StudyLog } from "../log/studyLog";
 import { foldCase } from "../text/normalize";
 
@@ -9,11 +9,27 @@ export type HistoryRow =
   | { type: "header"; key: string; date: CalendarDate; minutes: number }
   | { type: "log"; key: string; log: StudyLog; isFirst: boolean; isLast: boolean };
 
-function createLogPredicate({ subjectId, searchText }: HistoryFilter): (log: StudyLog) => boolean {
+// Days are immutable, so each is folded once instead of on every keystroke and write.
+const foldedNotesByDay = new WeakMap<StudyDay, string[]>();
+
+function getFoldedNotes(day: StudyDay): string[] {
+  let foldedNotes = foldedNotesByDay.get(day);
+  if (!foldedNotes) {
+    foldedNotes = day.logs.map(({ note }) => (note === null ? "" : foldCase(note)));
+    foldedNotesByDay.set(day, foldedNotes);
+  }
+  return foldedNotes;
+}
+
+function createDayFilter({ subjectId, searchText }: HistoryFilter): (day: StudyDay) => StudyLog[] {
   const query = foldCase(searchText).trim();
-  return (log) => {
-    if (subjectId && log.subjectId !== subjectId) return false;
-    return query === "" || (log.note !== null && foldCase(log.note).includes(query));
+  const matchesSubject = (log: StudyLog): boolean => !subjectId || log.subjectId === subjectId;
+  return (day) => {
+    if (query === "") return day.logs.filter(matchesSubject);
+    const foldedNotes = getFoldedNotes(day);
+    return day.logs.filter(
+      (log, index) => foldedNotes[index]?.includes(query) && matchesSubject(log),
+    );
   };
 }
 
@@ -26,11 +42,11 @@ export function buildHistoryRows(
   filter: HistoryFilter,
   rowLimit: number,
 ): HistoryRow[] {
-  const matchesFilter = createLogPredicate(filter);
+  const filterLogs = createDayFilter(filter);
   const rows: HistoryRow[] = [];
   for (const day of logIndex.days.slice().reverse()) {
     if (rows.length >= rowLimit) break;
-    const logs = day.logs.filter(matchesFilter).reverse();
+    const logs = filterLogs(day).reverse();
     if (logs.length === 0) continue;
     rows.push({ type: "header", key: day.date, date: day.date, minutes: sumMinutes(logs) });
     for (const [index, log] of logs.entries()) {

@@ -1,5 +1,6 @@
 const CONTROL_CHARACTER = /(?![\t\n])\p{Cc}/gu;
 const SURROGATE_SEQUENCE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const NON_ASCII_DIGIT = /[\uFF10-\uFF19\u0660-\u0669\u06F0-\u06F9]/g;
 
 /**
@@ -16,6 +17,8 @@ export function sanitizeText(text: string): string {
 
 /** Returns the NFKC, case-folded form of `text`, for comparison only. */
 export function foldCase(text: string): string {
+  // Hermes delegates normalize() to the operating system, which is slow across every note.
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase();
   return text.normalize("NFKC").toLowerCase().replaceAll("ß", "ss").replaceAll("ς", "σ");
 }
 

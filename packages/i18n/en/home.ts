@@ -12,6 +12,6 @@ export const home = {
   topSubjects: "Top subjects",
   logAgain: "Log {{name}} again",
   emptyWeek: "No study logged this week",
-  emptyWeekHint: "Time you log shows up here, by day and by subject.",
-  emptyPastWeekHint: "Tap a day above to add time to it.",
+  emptyWeekHint: "Time you log adds up here, day by day.",
+  emptyPastWeekHint: "Tap a day to add time to it.",
 } as const;

@@ -8,7 +8,7 @@ import { LogEntryScreen } from "../components/entry/LogEntryScreen";
 import { ImportScreen } from "../components/import/ImportScreen";
 import { SubjectEditScreen } from "../components/subjects/SubjectEditScreen";
 import { useReduceMotion } from "../theme/reduceMotion";
-import { renderRouteLayout } from "./RouteLayout";
+import { renderStackLayout } from "./RouteLayout";
 import type { StackParams } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 import { useNavigationTheme } from "./useNavigationTheme";
@@ -21,7 +21,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={renderRouteLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderStackLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="tabs" component={TabNavigator} />
         <Stack.Group
           screenOptions={{

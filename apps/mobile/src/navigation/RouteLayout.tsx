@@ -1,8 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigationState } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { LoadingView } from "../components/common/LoadingView";
+import { PausableStore } from "../store/PausableStore";
 import { useAppState } from "../store/storeContext";
 
 /** Routes that render before every log has loaded. */
@@ -23,6 +24,22 @@ function RouteLayout({ route, children }: RouteLayoutProps): ReactNode {
   );
 }
 
-export function renderRouteLayout({ route, children }: RouteLayoutProps): ReactElement {
-  return <RouteLayout route={route}>{children}</RouteLayout>;
+/** Unselected tabs stay mounted. Pausing them keeps their renders off the path of a save. */
+function TabLayout(props: RouteLayoutProps): ReactNode {
+  const isSelected = useNavigationState(
+    (state) => state.routes[state.index]?.name === props.route.name,
+  );
+  return (
+    <PausableStore isPaused={!isSelected}>
+      <RouteLayout {...props} />
+    </PausableStore>
+  );
+}
+
+export function renderStackLayout(props: RouteLayoutProps): ReactElement {
+  return <RouteLayout {...props} />;
+}
+
+export function renderTabLayout(props: RouteLayoutProps): ReactElement {
+  return <TabLayout {...props} />;
 }

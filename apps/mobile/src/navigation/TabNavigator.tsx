@@ -6,7 +6,7 @@ import { HomeScreen } from "../components/home/HomeScreen";
 import { SettingsScreen } from "../components/settings/SettingsScreen";
 import { StatsScreen } from "../components/stats/StatsScreen";
 import { SubjectsScreen } from "../components/subjects/SubjectsScreen";
-import { renderRouteLayout } from "./RouteLayout";
+import { renderTabLayout } from "./RouteLayout";
 import type { TabParams } from "./routes";
 import { TabBar } from "./TabBar";
 
@@ -16,7 +16,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={renderRouteLayout}
+      screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="home" component={HomeScreen} />

@@ -6,7 +6,7 @@ import type { AppActions, AppStore } from "./appStore";
 
 export const StoreContext = createContext<AppStore | null>(null);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const appStore = useContext(StoreContext);
   if (!appStore)
     throw new Error("StoreContext has no provider; render this component inside <App>");

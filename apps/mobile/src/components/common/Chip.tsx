@@ -5,7 +5,7 @@ import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
 
 export const CHIP_CLASS =
-  "min-h-11 max-w-full flex-row items-center gap-1.5 rounded-[22px] py-1 active:opacity-60";
+  "min-h-11 flex-row items-center gap-1.5 rounded-[22px] py-1 active:opacity-60";
 
 type ChipProps = PressableProps & { label: string; icon?: IconSource; isFilled?: boolean };
 
@@ -14,11 +14,11 @@ export function Chip({ label, icon, isFilled, ...props }: ChipProps): ReactNode 
   return (
     <Pressable
       role="button"
-      className={`${CHIP_CLASS} border px-3.5 ${isFilled ? "border-ink bg-ink" : "border-line bg-card"}`}
+      className={`${CHIP_CLASS} max-w-full border px-3.5 ${isFilled ? "border-ink bg-ink" : "border-line bg-card"}`}
       {...props}
     >
       {icon && <Icon source={icon} size={16} tone={tone} />}
-      <Text variant="control" tone={tone} className="shrink text-center">
+      <Text variant="control" tone={tone} className="min-w-0 shrink text-center">
         {label}
       </Text>
     </Pressable>

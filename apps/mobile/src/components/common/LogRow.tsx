@@ -34,7 +34,7 @@ export const LogRow = memo(function LogRow({
         <SubjectBadge subject={subject} />
         <View className="flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="strong" className="max-w-full">
+            <Text variant="strong" className="min-w-0 shrink grow basis-[6.5rem]">
               {subject.name}
             </Text>
             <Text variant="strong">{formatDuration(log.minutes)}</Text>

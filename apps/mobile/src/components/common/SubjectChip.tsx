@@ -29,7 +29,7 @@ export function SubjectChip({
       role="radio"
       aria-checked={isSelected}
       aria-label={subject.archived ? `${subject.name}, ${t("common.archived")}` : subject.name}
-      className={`${CHIP_CLASS} border-line bg-card ${isSelected ? "border-2 px-[13px]" : "border px-3.5"}`}
+      className={`${CHIP_CLASS} max-w-72 border-line bg-card ${isSelected ? "border-2 px-[13px]" : "border px-3.5"}`}
       style={
         isSelected
           ? { borderColor: subject.color, backgroundColor: toTint(subject.color) }
@@ -39,7 +39,7 @@ export function SubjectChip({
       {...props}
     >
       <Emoji emoji={subject.emoji} size={15} />
-      <Text variant="control" className="shrink">
+      <Text variant="control" className="min-w-0 shrink">
         {subject.name}
       </Text>
       {subject.archived && <Icon source={Archive} size={14} tone="muted" />}

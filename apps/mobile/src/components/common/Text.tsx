@@ -52,7 +52,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       style={styles.tabularFigures}
       maxFontSizeMultiplier={variant in CAPPED_VARIANTS ? MAX_CAPPED_FONT_SCALE : undefined}
       {...props}

@@ -12,7 +12,7 @@ const SCROLL_MARGIN = 48;
 type ChipScroll = {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   /** Call from the `onLayout` of the selected chip. */
-  revealChip(event: LayoutChangeEvent): void;
+  scrollChipIntoView(event: LayoutChangeEvent): void;
 };
 
 /** Keeps the selected chip of a horizontal ScrollView inside the viewport. */
@@ -35,7 +35,7 @@ export function useChipScroll(): ChipScroll {
         viewport.current.width = nativeEvent.layout.width;
       },
     },
-    revealChip: ({ nativeEvent: { layout } }) => {
+    scrollChipIntoView: ({ nativeEvent: { layout } }) => {
       const { offset, width } = viewport.current;
       const isVisible = layout.x >= offset && layout.x + layout.width <= offset + width;
       if (!isVisible) scrollRef.current?.scrollTo({ x: layout.x - SCROLL_MARGIN, animated: false });

@@ -21,13 +21,17 @@ export function LogEntryScreen({ route }: StackScreenProps<"logEntry">): ReactNo
   const isNoteFocused = useRef(false);
 
   // iOS does not scroll a multiline input into view when the keyboard shrinks the form.
-  function revealNote(): void {
+  function scrollNoteIntoView(): void {
     if (isNoteFocused.current) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
     <ModalScreen title={t(isEditing ? "entry.editTitle" : "common.logTime")}>
-      <ScreenBody ref={scrollRef} onLayout={revealNote} onContentSizeChange={revealNote}>
+      <ScreenBody
+        ref={scrollRef}
+        onLayout={scrollNoteIntoView}
+        onContentSizeChange={scrollNoteIntoView}
+      >
         <SubjectField control={control} />
         <MinutesField control={control} autoFocus={!isEditing} onSubmit={saveLog} />
         <DateField control={control} />
@@ -35,7 +39,7 @@ export function LogEntryScreen({ route }: StackScreenProps<"logEntry">): ReactNo
           control={control}
           onFocusChange={(isFocused) => {
             isNoteFocused.current = isFocused;
-            revealNote();
+            scrollNoteIntoView();
           }}
         />
       </ScreenBody>

@@ -37,7 +37,7 @@ export function SubjectField({ control }: { control: LogFormControl }): ReactNod
   const subjects = useAppState((state) => state.subjects);
   const { value: selectedId, onChange, error } = useFormField(control, "subjectId");
   const [initialId] = useState(selectedId);
-  const { scrollViewProps, revealChip } = useChipScroll();
+  const { scrollViewProps, scrollChipIntoView } = useChipScroll();
   useCreatedSubject(subjects, onChange);
 
   const options = subjects.filter((subject) => !subject.archived || subject.id === initialId);
@@ -49,7 +49,7 @@ export function SubjectField({ control }: { control: LogFormControl }): ReactNod
         subject={subject}
         isSelected={subject.id === selectedId}
         onPress={() => onChange(subject.id)}
-        onSelectedLayout={revealChip}
+        onSelectedLayout={scrollChipIntoView}
         testID={testIds.entry.subject}
       />
     )),

@@ -16,7 +16,7 @@ type SubjectFilterProps = {
 export function SubjectFilter({ selectedId, onSelect }: SubjectFilterProps): ReactNode {
   const { t } = useTranslation();
   const subjects = useAppState((state) => state.subjects);
-  const { scrollViewProps, revealChip } = useChipScroll();
+  const { scrollViewProps, scrollChipIntoView } = useChipScroll();
 
   return (
     <View role="radiogroup" aria-label={t("history.filter")} className="pb-1">
@@ -33,7 +33,7 @@ export function SubjectFilter({ selectedId, onSelect }: SubjectFilterProps): Rea
             subject={subject}
             isSelected={subject.id === selectedId}
             onPress={() => onSelect(subject.id)}
-            onSelectedLayout={revealChip}
+            onSelectedLayout={scrollChipIntoView}
             testID={testIds.history.filter}
           />
         ))}

@@ -3,7 +3,7 @@ import Flame from "lucide-react-native/icons/flame";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useAppState } from "../../store/storeContext";
 import { testIds } from "../../testing/testIds";
@@ -12,13 +12,20 @@ import type { IconSource } from "../common/Icon";
 import { IconBadge } from "../common/IconBadge";
 import { Text } from "../common/Text";
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 type StreakCardProps = { icon: IconSource; label: string; dayCount: number; testID: string };
 
 function StreakCard({ icon, label, dayCount, testID }: StreakCardProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card accessible className="max-w-full grow flex-row items-center gap-2.5 p-3">
-      <IconBadge source={icon} />
+    <Card
+      accessible
+      className="grow basis-[8rem] flex-row items-center gap-2 px-2.5 py-3"
+      style={{ minWidth: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : 0 }}
+    >
+      <IconBadge source={icon} size={36} />
       <View className="shrink">
         <Text variant="heading" testID={testID}>
           {t("common.dayCount", { count: dayCount })}

@@ -56,7 +56,7 @@ export function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
                 className="max-w-full flex-row items-center gap-2"
               >
                 <SubjectBadge subject={subject} size={32} />
-                <Text variant="control" className="shrink">
+                <Text variant="control" className="min-w-0 shrink">
                   {subject.archived ? `${subject.name} · ${t("common.archived")}` : subject.name}
                 </Text>
               </View>

@@ -23,7 +23,7 @@ export function PagedCard({
   return (
     <Card className="px-4 pt-1.5 pb-3">
       <View className="-mr-2 mb-1 min-h-8 flex-row items-center">
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible aria-live="polite" className="flex-1 py-1.5">
           <Text variant="label" tone="muted" testID={titleTestId}>
             {title}
           </Text>

@@ -36,6 +36,7 @@ export function SortableSubjects({
   const reportFailure = useFailureToast();
   // The grid keeps its own order after a drop. A new key restores the stored order.
   const [gridKey, setGridKey] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
 
   async function saveOrder(orderedSubjects: readonly Subject[]): Promise<boolean> {
     const isSaved = await reportFailure(reorderSubjects(orderedSubjects.map(({ id }) => id)));
@@ -91,7 +92,13 @@ export function SortableSubjects({
         key={gridKey}
         data={subjects}
         renderItem={renderSubject}
-        onDragEnd={({ data }) => saveOrder(data)}
+        onDragStart={() => setIsDragging(true)}
+        onDragEnd={({ data }) => {
+          setIsDragging(false);
+          saveOrder(data);
+        }}
+        // While enabled, auto scroll runs a callback on every frame, even on other tabs.
+        autoScrollEnabled={isDragging}
         scrollableRef={scrollRef}
         customHandle
         dragActivationDelay={0}
