@@ -18,6 +18,8 @@ async function isMathFirst(app) {
 
 async function dragMathDown(app, page) {
   const handle = app.getById("subjects.handle").first();
+  // The grid ignores touches until it has measured its rows and positioned them absolutely.
+  await page.locator('[style*="position: absolute"]', { has: handle }).first().waitFor();
   await handle.hover();
   const { x, y } = await handle.boundingBox();
   const firstRowTop = (await getRow(app, "Math").boundingBox()).y;
