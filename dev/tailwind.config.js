@@ -1,3 +1,8 @@
 const appConfig = require("@minutebook/mobile/tailwind.config");
 
-module.exports = { ...appConfig, content: [...appConfig.content, `${__dirname}/preview/*.tsx`] };
+module.exports = {
+  ...appConfig,
+  // With "media", NativeWind's web runtime throws under the dev server. No class uses `dark:`.
+  darkMode: "class",
+  content: [...appConfig.content, `${__dirname}/preview/*.tsx`],
+};
