@@ -32,7 +32,7 @@ const NAMES_BY_UNIT: Record<DurationUnit, string[]> = {
   ],
 };
 
-/** Recognized header names, most specific first. */
+/** Recognized header names, most specific first. "time" is absent: it can be a time of day. */
 const NAMES_BY_ROLE = {
   date: [
     "date",
@@ -53,7 +53,6 @@ const NAMES_BY_ROLE = {
     "study time",
     "time studied",
     "length",
-    "time",
   ],
   subject: [
     "subject",
@@ -90,7 +89,14 @@ export function matchColumns(headerCells: readonly string[]): ColumnMap {
     const name = names.find((candidate) => headerNames.includes(candidate));
     return name ? [[role, headerNames.indexOf(name)]] : [];
   });
-  return Object.fromEntries(entries);
+  const columns: ColumnMap = Object.fromEntries(entries);
+
+  const hasUnitColumn = (unit: DurationUnit): boolean =>
+    NAMES_BY_UNIT[unit].some((name) => headerNames.includes(name));
+  // With both, the minutes column can be the whole duration or only its remainder.
+  if (hasUnitColumn("hours") && hasUnitColumn("minutes"))
+    return { ...columns, duration: undefined };
+  return columns;
 }
 
 export function findHeaderUnit(headerCell: string): DurationUnit | undefined {

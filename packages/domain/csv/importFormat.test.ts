@@ -38,6 +38,13 @@ describe("exports of other trackers", () => {
   });
 });
 
+test.each([
+  "date,subject,hours,minutes\n2026-06-10,Math,1,30",
+  "date,time,subject,studied\n2026-06-10,09:00:00,Math,30",
+])("asks which column has the duration in %j", (content) => {
+  expect(listQuestionIds(content)).toEqual(["duration"]);
+});
+
 test("takes the unit from the header", () => {
   expect(previewImport("day;course;hours\n2026-06-10;Math;1,5").rows).toEqual([
     ["2026-06-10", "Math", "📚", 90, null],
