@@ -1,4 +1,5 @@
 import { type CalendarDate, isCalendarDate } from "../date/calendarDate";
+import type { DateRange } from "../date/dateRange";
 import type { DateErrorCode, RuleViolation } from "../validation/errorCodes";
 import { findDay, type LogIndex } from "./logIndex";
 import { MINUTES_PER_DAY } from "./minutes";
@@ -11,6 +12,15 @@ export function validateLogDate(date: string, today: CalendarDate): DateErrorCod
   if (date < MIN_LOG_DATE) return "dateTooEarly";
   if (date > today) return "dateInFuture";
   return undefined;
+}
+
+export function isLoggableDate(date: CalendarDate, today: CalendarDate): boolean {
+  return validateLogDate(date, today) === undefined;
+}
+
+/** Returns the dates that accept a new log. */
+export function getLoggableRange(today: CalendarDate): DateRange {
+  return { start: MIN_LOG_DATE, end: today };
 }
 
 /** Returns the unlogged minutes of `date`, not counting the log that is being edited. */

@@ -2,7 +2,7 @@ import type { CalendarDate } from "../date/calendarDate";
 import { type DateRange, listWeekDates } from "../date/dateRange";
 import { MINUTES_PER_HOUR } from "../duration/duration";
 import { findDay, type LogIndex } from "../log/logIndex";
-import { validateLogDate } from "../log/logRules";
+import { isLoggableDate } from "../log/logRules";
 import type { Subject } from "../subject/subject";
 import { listSubjectTotals, type SubjectTotal } from "./ranking";
 
@@ -31,5 +31,5 @@ export function canOpenDay(
   { date, minutes }: Pick<ChartDay, "date" | "minutes">,
   today: CalendarDate,
 ): boolean {
-  return minutes > 0 || validateLogDate(date, today) === undefined;
+  return minutes > 0 || isLoggableDate(date, today);
 }

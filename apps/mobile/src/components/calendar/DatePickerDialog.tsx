@@ -3,8 +3,8 @@ import {
   getDayOfMonth,
   getMonthStart,
 } from "@minutebook/domain/date/calendarDate";
-import { containsDate, getMonthRange } from "@minutebook/domain/date/dateRange";
-import { MIN_LOG_DATE } from "@minutebook/domain/log/logRules";
+import { getMonthRange } from "@minutebook/domain/date/dateRange";
+import { getLoggableRange, isLoggableDate } from "@minutebook/domain/log/logRules";
 import { formatFullDate, formatMonth } from "@minutebook/i18n/dateLabels";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
@@ -36,8 +36,7 @@ export function DatePickerDialog({
 }: DatePickerDialogProps): ReactNode {
   const { t } = useTranslation();
   const today = useAppState((state) => state.today);
-  const bounds = { start: MIN_LOG_DATE, end: today };
-  const pager = usePager(bounds, getMonthRange, selectedDate);
+  const pager = usePager(getLoggableRange(today), getMonthRange, selectedDate);
 
   function shiftYear(yearCount: number): void {
     pager.showDate(getMonthStart(pager.page.start, yearCount * MONTHS_PER_YEAR));
@@ -45,7 +44,7 @@ export function DatePickerDialog({
 
   function renderDay(date: CalendarDate): ReactNode {
     const isSelected = date === selectedDate;
-    const isSelectable = containsDate(bounds, date);
+    const isSelectable = isLoggableDate(date, today);
     const borderClass = date === today && !isSelected ? "border-accent" : "border-card";
     return (
       <Pressable

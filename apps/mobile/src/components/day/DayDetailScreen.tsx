@@ -1,5 +1,5 @@
 import { findDay } from "@minutebook/domain/log/logIndex";
-import { validateLogDate } from "@minutebook/domain/log/logRules";
+import { isLoggableDate } from "@minutebook/domain/log/logRules";
 import { formatFullDate, formatRelativeDate } from "@minutebook/i18n/dateLabels";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactNode } from "react";
@@ -24,7 +24,6 @@ export function DayDetailScreen({ route }: StackScreenProps<"dayDetail">): React
   const today = useAppState((state) => state.today);
   const day = useAppState((state) => findDay(state.logIndex, date));
   const logs = day?.logs ?? [];
-  const acceptsNewLogs = validateLogDate(date, today) === undefined;
 
   return (
     <ModalScreen title={formatRelativeDate(t, date, today)}>
@@ -59,7 +58,7 @@ export function DayDetailScreen({ route }: StackScreenProps<"dayDetail">): React
           />
         }
       />
-      {acceptsNewLogs && (
+      {isLoggableDate(date, today) && (
         <ScreenFooter>
           <LogTimeButton date={date} testID={testIds.day.add} />
         </ScreenFooter>

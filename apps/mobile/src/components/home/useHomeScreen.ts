@@ -1,6 +1,6 @@
 import { getWeekRange, shiftWeek } from "@minutebook/domain/date/dateRange";
 import { listDays } from "@minutebook/domain/log/logIndex";
-import { MIN_LOG_DATE } from "@minutebook/domain/log/logRules";
+import { getLoggableRange } from "@minutebook/domain/log/logRules";
 import { type RankingEntry, rankSubjects } from "@minutebook/domain/stats/ranking";
 import { getDayMinutes, getRangeMinutes } from "@minutebook/domain/stats/totals";
 import { useEffect } from "react";
@@ -24,9 +24,7 @@ type HomeModel = {
 export function useHomeScreen(navigation: TabScreenProps<"home">["navigation"]): HomeModel {
   const { subscribeToWidgetTaps } = useActions();
   const { logIndex, subjects, settings, today, loadStatus } = useAppState((state) => state);
-  const pager = usePager({ start: MIN_LOG_DATE, end: today }, (date) =>
-    getWeekRange(date, settings.weekStart),
-  );
+  const pager = usePager(getLoggableRange(today), (date) => getWeekRange(date, settings.weekStart));
   const { page: week, showLatest } = pager;
 
   useEffect(
