@@ -2,7 +2,7 @@ import type { CalendarDate } from "@minutebook/domain/date/calendarDate";
 import type { StudyLog } from "@minutebook/domain/log/studyLog";
 import type { ProgressListener } from "@minutebook/platform/database";
 
-import { queryRow, type SqlConnection } from "./sqlConnection";
+import { queryJson, queryRow, type SqlConnection } from "./sqlConnection";
 
 // Rows cross the native boundary as one JSON value per page, which is much faster
 // than row by row. Paging bounds the time that one parse blocks the JS thread.
@@ -34,17 +34,15 @@ ON CONFLICT (id) DO UPDATE SET
 
 type LogPage = { json: string; lastRowId: number | null };
 
-export async function selectLogsSince(
+export function selectLogsSince(
   connection: SqlConnection,
   startDate: CalendarDate,
 ): Promise<StudyLog[]> {
-  const { json } = await queryRow<{ json: string }>(connection, SELECT_LOGS_SINCE, [startDate]);
-  return JSON.parse(json);
+  return queryJson(connection, SELECT_LOGS_SINCE, [startDate]);
 }
 
-export async function selectStudyDates(connection: SqlConnection): Promise<CalendarDate[]> {
-  const { json } = await queryRow<{ json: string }>(connection, SELECT_STUDY_DATES);
-  return JSON.parse(json);
+export function selectStudyDates(connection: SqlConnection): Promise<CalendarDate[]> {
+  return queryJson(connection, SELECT_STUDY_DATES);
 }
 
 export async function selectAllLogs(connection: SqlConnection): Promise<StudyLog[]> {

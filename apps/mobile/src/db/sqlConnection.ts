@@ -19,3 +19,13 @@ export async function queryRow<Row>(
   if (!row) throw new Error(`Expected 1 row, received 0 from query: ${sql}`);
   return row;
 }
+
+/** Runs a query whose single row has a `json` column, and returns the parsed value. */
+export async function queryJson<Value>(
+  connection: SqlConnection,
+  sql: string,
+  parameters: SqlValue[] = [],
+): Promise<Value> {
+  const { json } = await queryRow<{ json: string }>(connection, sql, parameters);
+  return JSON.parse(json);
+}

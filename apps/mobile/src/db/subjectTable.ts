@@ -1,7 +1,7 @@
 import type { Subject } from "@minutebook/domain/subject/subject";
 import { sortSubjects } from "@minutebook/domain/subject/subjectOrder";
 
-import { queryRow, type SqlConnection } from "./sqlConnection";
+import { queryJson, type SqlConnection } from "./sqlConnection";
 
 const SELECT_SUBJECTS = `
 SELECT json_group_array(json_object(
@@ -22,8 +22,7 @@ ON CONFLICT (id) DO UPDATE SET
   sort_order = excluded.sort_order, archived = excluded.archived, updated_at = excluded.updated_at`;
 
 export async function selectSubjects(connection: SqlConnection): Promise<Subject[]> {
-  const { json } = await queryRow<{ json: string }>(connection, SELECT_SUBJECTS);
-  return sortSubjects(JSON.parse(json));
+  return sortSubjects(await queryJson<Subject[]>(connection, SELECT_SUBJECTS));
 }
 
 export async function upsertSubjects(
