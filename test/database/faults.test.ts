@@ -132,3 +132,14 @@ test.each(["create log", "create subject", "import"])(
     expect(await WRITES[writeName](actions)).toEqual({ status: "saved" });
   },
 );
+
+test("at the page limit, the initial migration creates nothing and succeeds once there is space", async () => {
+  const connection = createSqlJsConnection();
+  connection.sqlite.run("PRAGMA max_page_count = 4");
+  await expect(initializeDatabase(connection)).rejects.toThrow();
+  expect(connection.sqlite.exec("SELECT name FROM sqlite_schema")).toEqual([]);
+
+  connection.sqlite.run("PRAGMA max_page_count = 10000");
+  const database = await initializeDatabase(connection);
+  expect(await database.readAllLogs()).toEqual([]);
+});
